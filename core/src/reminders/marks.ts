@@ -1,0 +1,47 @@
+import { type Instant, MINUTE } from '../time/instant';
+
+/** Where one person stands on one party. */
+export interface Mark {
+  interested: boolean;
+  /** When the choice that stands was made. */
+  chosenAt: Instant;
+  /** When the party went into the vibes. */
+  markedAt: Instant;
+  /** This party's own lead time; null follows the person's setting. */
+  leadMin: number | null;
+  /** When doors or the lead time last changed, if they have since the party was marked. */
+  retimedAt: Instant | null;
+}
+
+export interface Choice {
+  interested: boolean;
+  chosenAt: Instant;
+  /** Left out, the party's lead time stays as it is. */
+  leadMin?: number | null;
+}
+
+/** Interest is set, not toggled, and the choice made last wins whenever it arrives. */
+export function applyChoice(mark: Mark | undefined, choice: Choice): Mark {
+  const { interested, chosenAt } = choice;
+  if (mark && chosenAt < mark.chosenAt) return mark;
+  if (!mark?.interested || !interested) {
+    return {
+      interested,
+      chosenAt,
+      markedAt: chosenAt,
+      leadMin: choice.leadMin ?? null,
+      retimedAt: null,
+    };
+  }
+  if (choice.leadMin === undefined || choice.leadMin === mark.leadMin) return { ...mark, chosenAt };
+  return { ...mark, chosenAt, leadMin: choice.leadMin, retimedAt: chosenAt };
+}
+
+/**
+ * When a choice was made, by the server's clock. The device's error counts in whole minutes, so
+ * that a slow request cannot reorder two choices made on one device.
+ */
+export function choiceTimeOnServer(chosenAt: Instant, sentAt: Instant, now: Instant): Instant {
+  const deviceLag = Math.round((now - sentAt) / MINUTE) * MINUTE;
+  return Math.min(chosenAt + deviceLag, now);
+}

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { DEFAULT_GEOFENCE_M } from '../rooms/geofence';
+import { ROOM_STATUSES } from '../rooms/status';
+import { WEEKDAYS } from '../time/calendar';
+import {
+  cityIdSchema,
+  cityQuerySchema,
+  doorAgeSchema,
+  idSchema,
+  latSchema,
+  levelSchema,
+  lineSchema,
+  lngSchema,
+  nameSchema,
+} from './common';
+
+const HOURS_A_WEEK = 168;
+
+const openingSpanSchema = z.object({
+  open: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Write the time as HH:MM.'),
+  close: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Write the time as HH:MM.'),
+});
+
+export const weeklyHoursSchema = z.partialRecord(
+  z.enum(WEEKDAYS),
+  z.array(openingSpanSchema).max(8),
+);
+
+export const roomReadingSchema = z.object({
+  status: z.enum(ROOM_STATUSES),
+  level: levelSchema.nullable(),
+});
+
+export const roomSchema = roomReadingSchema.extend({
+  id: z.string(),
+  cityId: z.string(),
+  timezone: z.string(),
+  name: z.string(),
+  area: z.string().nullable(),
+  address: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  geofenceM: z.int(),
+  hours: weeklyHoursSchema,
+  cardsAt: doorAgeSchema.nullable(),
+  /** When a closed room opens later tonight. */
+  opensAt: z.string().nullable(),
+});
+export type Room = z.infer<typeof roomSchema>;
+
+export const newRoomSchema = z.object({
+  cityId: cityIdSchema,
+  name: nameSchema,
+  area: nameSchema.nullable().default(null),
+  address: lineSchema(1, LIMITS.address).nullable().default(null),
+  lat: latSchema,
+  lng: lngSchema,
+  geofenceM: z.int().min(10).max(1000).default(DEFAULT_GEOFENCE_M),
+  hours: weeklyHoursSchema,
+  cardsAt: doorAgeSchema.nullable().default(null),
+  typicalByHour: z.array(levelSchema).length(HOURS_A_WEEK).nullable().default(null),
+});
+export type NewRoom = z.infer<typeof newRoomSchema>;
+
+export const roomImportQuerySchema = cityQuerySchema.extend({
+  defaultHours: z.string().max(500).optional(),
+});
+
+export const roomImportReportSchema = z.object({
+  created: z.int(),
+  updated: z.int(),
+  skipped: z.array(z.object({ line: z.int(), reason: z.string() })),
+});
+export type RoomImportReport = z.infer<typeof roomImportReportSchema>;
+
+export const newCheckInSchema = z.object({
+  roomId: idSchema,
+  level: levelSchema,
+  lat: latSchema,
+  lng: lngSchema,
+  accuracyM: z.number().min(0),
+  mocked: z.boolean().optional(),
+});
+export type NewCheckIn = z.infer<typeof newCheckInSchema>;
