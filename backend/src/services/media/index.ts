@@ -1,0 +1,2 @@
+export { mediaUrl } from './names';
+export { MediaStore, type StoredMedia } from './store';
