@@ -38,13 +38,13 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
           pathGroups: [
             { pattern: '@/**', group: 'internal' },
             { pattern: '@nightlife/**', group: 'external' },
           ],
           pathGroupsExcludedImportTypes: [],
-          'newlines-between': 'always',
+
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
