@@ -22,6 +22,11 @@ export const searchText = (text: string): string =>
 
 /** A test for `searchText` output that holds every word of the query, as any part of a word. */
 export function searchMatcher(query: string): (text: string) => boolean {
-  const words = searchText(query).split(/\s+/).filter(Boolean);
-  return (text) => words.length > 0 && words.every((word) => text.includes(word));
+  const words = query
+    .split(/\s+/)
+    .filter((word) => searchText(word) !== '')
+    // "hip-hop" is also written "hip hop".
+    .map((word) => [searchText(word), searchText(word.replace(/\p{Pd}/gu, ' '))]);
+  return (text) =>
+    words.length > 0 && words.every((spellings) => spellings.some((word) => text.includes(word)));
 }
