@@ -21,6 +21,7 @@ const PLAYABLE: readonly VideoCodec[] = ['avc', 'hevc', 'vp8', 'vp9', 'av1'];
 const MAX_PACKETS = 20_000;
 /** How far a whole file's packets may fall short of the length that its header states. */
 const SHORTFALL_S = 0.25;
+const UNPLAYABLE_SOUND = "That video's sound is in a format that won't play.";
 
 interface Stream<Track, Codec> {
   track: Track;
@@ -67,7 +68,7 @@ async function soundOf(
     const codec = await track.getCodec();
     if (codec) return { track, codec };
   }
-  if (tracks.length > 0) throw unsupported("That video's sound is in a format that won't play.");
+  if (tracks.length > 0) throw unsupported(UNPLAYABLE_SOUND);
   return null;
 }
 
@@ -78,7 +79,7 @@ async function formatFor(input: Input, codecs: (VideoCodec | AudioCodec)[]): Pro
   const format = choices.find((choice) =>
     codecs.every((codec) => choice.getSupportedCodecs().includes(codec)),
   );
-  if (!format) throw unsupported("That video's sound is in a format that won't play.");
+  if (!format) throw unsupported(UNPLAYABLE_SOUND);
   return format;
 }
 

@@ -24,7 +24,8 @@ export const VIDEO: UploadKind = {
   noun: 'video',
   maxBytes: LIMITS.videoBytes,
   formats: 'MP4, MOV or WebM',
-  types: ['mp4', 'm4v', 'mov', 'webm'],
+  // Chromium labels a WebM recording as Matroska when it holds H.264.
+  types: ['mp4', 'm4v', 'mov', 'webm', 'mkv'],
 };
 
 export const unsupported = (message: string): Refusal =>
@@ -55,6 +56,6 @@ export function requireType(found: FileTypeResult | undefined, kind: UploadKind)
   throw unsupported(
     actual
       ? `That file is a ${actual.noun}, not a ${kind.noun}.`
-      : `A ${kind.noun} must be a ${kind.formats} file.`,
+      : `A ${kind.noun} must be ${kind.formats}.`,
   );
 }

@@ -9,6 +9,7 @@ import {
   FilePathSource,
   Input,
   type InputTrack,
+  MATROSKA,
   MP4,
   Output,
   QTFF,
@@ -26,7 +27,10 @@ const isSystemError = (error: unknown): boolean => error instanceof Error && 'sy
 /** Opens the video at `path` for the length of `work`. Whatever fails but the disk is its fault. */
 export async function withClip<T>(path: string, work: (clip: Clip) => Promise<T>): Promise<T> {
   requireType(await fileTypeFromFile(path), VIDEO);
-  const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
+  const input = new Input({
+    source: new FilePathSource(path),
+    formats: [MP4, QTFF, WEBM, MATROSKA],
+  });
   try {
     return await work(await readClip(input));
   } catch (error) {
