@@ -16,6 +16,7 @@ export * from './reminders/reconcile';
 export * from './reminders/words';
 export * from './rooms/geofence';
 export * from './rooms/hours';
+export * from './rooms/hoursNotation';
 export * from './rooms/status';
 export * from './text';
 export * from './time/calendar';

@@ -19,7 +19,7 @@ export interface RoomSchedule {
   partyRuns: readonly Span[];
 }
 
-const MINUTES_A_DAY = 24 * 60;
+export const MINUTES_A_DAY = 24 * 60;
 
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
