@@ -1,0 +1,60 @@
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@nightlife/core';
+import fastify, { type FastifyBaseLogger } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import type { Services } from '../services';
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { cityRoutes } from './cities';
+import { crewRoutes } from './crews';
+import { healthRoutes } from './health';
+import { mediaRoutes } from './media';
+import { partyRoutes } from './parties';
+import { access, requireStatedAccess } from './plugins/access';
+import { guards } from './plugins/guards';
+import { openApi } from './plugins/openApi';
+import { sendRefusal } from './plugins/refusals';
+import { webApp } from './plugins/webApp';
+import { roomRoutes } from './rooms';
+import type { App, Routes } from './types';
+
+const PLUGINS: Routes[] = [access, guards, webApp, requireStatedAccess, openApi];
+
+const RESOURCES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  cityRoutes,
+  roomRoutes,
+  crewRoutes,
+  partyRoutes,
+  mediaRoutes,
+];
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+export async function createApp(services: Services, localRoutes?: Routes): Promise<App> {
+  const { log, settings } = services;
+  const app = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    bodyLimit: MAX_JSON_BYTES,
+    frameworkErrors: sendRefusal,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setErrorHandler(sendRefusal);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  // One byte over, so that the media store sees a file pass its limit and refuses it by name.
+  await app.register(multipart, {
+    limits: { files: 1, fields: 20, fieldSize: 64 * 1024, fileSize: LIMITS.videoBytes + 1 },
+  });
+
+  for (const routes of [...PLUGINS, localRoutes, ...RESOURCES]) await routes?.(app, services);
+  return app;
+}

@@ -1,0 +1,58 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit, { type RateLimitOptions } from '@fastify/rate-limit';
+import { MINUTE } from '@nightlife/core';
+
+import { tooMany } from '../../services/refusal';
+import type { Settings } from '../../settings';
+import type { Routes } from '../types';
+
+const REQUESTS_A_MINUTE = { account: 1200, address: 6000 };
+const NO_LIMIT_HEADERS = {
+  'x-ratelimit-limit': false,
+  'x-ratelimit-remaining': false,
+  'x-ratelimit-reset': false,
+};
+
+const scaled = (requests: number, { rateLimitScale }: Settings): number =>
+  Math.ceil(requests * rateLimitScale);
+
+/** A route's own, tighter limit. */
+export const perMinute = (requests: number, settings: Settings): RateLimitOptions => ({
+  max: scaled(requests, settings),
+  timeWindow: MINUTE,
+});
+
+export const guards: Routes = async (app, { settings }) => {
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+
+  // The built web app shares the API's origin. Only Expo's development server has another.
+  if (settings.mode === 'local') {
+    await app.register(cors, {
+      origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    });
+  }
+
+  // By account wherever there is one, since a whole club shares an address.
+  await app.register(rateLimit, {
+    timeWindow: MINUTE,
+    cache: 50_000,
+    max: (request) =>
+      scaled(REQUESTS_A_MINUTE[request.identified ? 'account' : 'address'], settings),
+    keyGenerator: (request) => request.identified?.user.id ?? request.ip,
+    addHeadersOnExceeding: NO_LIMIT_HEADERS,
+    errorResponseBuilder: (_request, { after }) =>
+      tooMany(`Too many requests. Try again in ${after}.`),
+  });
+};

@@ -1,0 +1,52 @@
+import type { RefusalBody } from '@nightlife/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { ZodError } from 'zod';
+
+import { invalid, Refusal } from '../../services/refusal';
+import { sendJson } from '../replies';
+
+const CODES: Record<number, string> = {
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_type',
+};
+const MAX_FAULTS_NAMED = 20;
+
+/** Each field's first fault is the one that explains the rest. */
+const invalidFields = (faults: [field: string, message: string][]): Refusal =>
+  invalid(Object.fromEntries(faults.slice(0, MAX_FAULTS_NAMED).reverse()));
+
+function asRefusal(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error instanceof ZodError) {
+    return invalidFields(error.issues.map(({ path, message }) => [path.join('.'), message]));
+  }
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    return invalidFields(
+      error.validation.map(({ instancePath, message }) => [
+        instancePath.slice(1).replaceAll('/', '.'),
+        message ?? '',
+      ]),
+    );
+  }
+  const { statusCode = 500, message } = error;
+  return statusCode < 500
+    ? new Refusal(statusCode, CODES[statusCode] ?? 'bad_request', message)
+    : undefined;
+}
+
+/** Gives every failure the one shape, `{error: {code, message, fields?}}`. */
+export function sendRefusal(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = asRefusal(error);
+  if (!refusal) request.log.error(error);
+
+  const { status, code, message, fields } =
+    refusal ?? new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
+  const body: RefusalBody = { error: { code, message, fields } };
+  sendJson(reply.status(status).header('cache-control', 'no-store'), JSON.stringify(body));
+}

@@ -1,0 +1,35 @@
+import fastifyStatic from '@fastify/static';
+
+import { notFound } from '../../services/refusal';
+import type { Routes } from '../types';
+
+/** Expo puts a content hash in the name of everything in these folders. */
+const HASHED_FILE = /^\/(_expo|assets)\//;
+
+/** Serves the built web app. A page that a browser asks for and the API lacks is one of its own. */
+export const webApp: Routes = async (app, { settings }) => {
+  await app.register(fastifyStatic, {
+    root: settings.webDirectory,
+    preCompressed: true,
+    cacheControl: false,
+  });
+
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    if (!reply.hasHeader('cache-control')) {
+      const isLasting = reply.statusCode < 400 && HASHED_FILE.test(request.url);
+      reply.header(
+        'cache-control',
+        isLasting ? 'public, max-age=31536000, immutable' : 'private, no-cache',
+      );
+    }
+    done();
+  });
+
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
+    // Reaching here again means that the web app has not been built.
+    if (wantsPage && !reply.hasHeader('vary'))
+      return reply.header('vary', 'accept').sendFile('index.html');
+    throw notFound('There is nothing at this address.');
+  });
+};

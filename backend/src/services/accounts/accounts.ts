@@ -1,0 +1,102 @@
+import type { Readable } from 'node:stream';
+
+import type { Me, MeChanges } from '@nightlife/core';
+import { eq } from 'drizzle-orm';
+
+import { only } from '../../models/database';
+import { crewMembers, nameplates, nightsOut, users } from '../../models/tables';
+import type { Cities } from '../catalog/cities';
+import type { Context } from '../context';
+import { mediaUrl } from '../media';
+import { LazyMirror } from '../mirror';
+import { notFound } from '../refusal';
+
+export class Accounts {
+  private readonly mirror: LazyMirror<Me | undefined>;
+
+  constructor(
+    private readonly context: Context,
+    private readonly cities: Cities,
+  ) {
+    this.mirror = new LazyMirror(context.bus, ['user'], (id) => this.load(id));
+  }
+
+  find(id: string): Promise<Me | undefined> {
+    return this.mirror.get(id);
+  }
+
+  async require(id: string): Promise<Me> {
+    const account = await this.find(id);
+    if (!account) throw notFound('This account does not exist.');
+    return account;
+  }
+
+  async change(id: string, changes: MeChanges): Promise<Me> {
+    if (changes.homeCity) this.cities.require(changes.homeCity, 'homeCity');
+
+    await this.context.bus.write(async (tx, announce) => {
+      const before = only(
+        await tx.select().from(users).where(eq(users.id, id)).for('no key update'),
+      );
+      const { displayName, homeCity } = { ...before, ...changes };
+      const termsAcceptedAt =
+        before.termsAcceptedAt ?? (displayName && homeCity ? this.context.clock.now() : null);
+      await tx
+        .update(users)
+        .set({ ...changes, termsAcceptedAt })
+        .where(eq(users.id, id));
+      announce('user', id);
+    });
+    return this.require(id);
+  }
+
+  async setPhoto(id: string, picture: Readable): Promise<Me> {
+    const { bus, media } = this.context;
+    const { name } = await media.savePicture(picture);
+    const replaced = await bus.write(async (tx, announce) => {
+      const before = only(
+        await tx.select().from(users).where(eq(users.id, id)).for('no key update'),
+      );
+      await tx.update(users).set({ photo: name }).where(eq(users.id, id));
+      announce('user', id);
+      return before.photo;
+    });
+    if (replaced) await media.remove(replaced);
+    return this.require(id);
+  }
+
+  private async load(id: string): Promise<Me | undefined> {
+    const { db, settings } = this.context;
+    const [[found], memberships] = await Promise.all([
+      db
+        .select({
+          user: users,
+          nameplate: { id: nameplates.id, name: nameplates.name },
+          nightsOut: db.$count(nightsOut, eq(nightsOut.userId, id)),
+        })
+        .from(users)
+        .leftJoin(nameplates, eq(nameplates.id, users.wornNameplateId))
+        .where(eq(users.id, id)),
+      db.select().from(crewMembers).where(eq(crewMembers.userId, id)),
+    ]);
+    if (!found) return undefined;
+
+    const { user } = found;
+    return {
+      id,
+      email: user.email,
+      displayName: user.displayName,
+      photoUrl: mediaUrl(user.photo),
+      homeCity: user.homeCity,
+      onboarded: user.termsAcceptedAt !== null,
+      role: settings.adminEmails.includes(user.email) ? 'admin' : user.role,
+      crewIds: memberships.map(({ crewId }) => crewId),
+      nameplate: found.nameplate,
+      nightsOut: found.nightsOut,
+      reminderLeadMin: user.reminderLeadMin,
+      notificationsOn: user.notificationsOn,
+      reminderMailOn: user.reminderMailOn,
+      changeMailOn: user.changeMailOn,
+    };
+  }
+}

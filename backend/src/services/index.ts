@@ -1,0 +1,47 @@
+import { Accounts } from './accounts/accounts';
+import { EmailSignIn } from './accounts/emailSignIn';
+import { Sessions } from './accounts/sessions';
+import { Cities } from './catalog/cities';
+import { Crews } from './catalog/crews';
+import { Djs } from './catalog/djs';
+import { Parties } from './catalog/parties';
+import { PartyEditor } from './catalog/partyEditor';
+import { Rooms } from './catalog/rooms';
+import type { Context } from './context';
+import { CheckIns } from './crowd/checkIns';
+import { RoomBoard } from './crowd/roomBoard';
+
+export type Services = ReturnType<typeof createServices>;
+
+/** The order here is also the order in which services hear of a change. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- it defines `Services`
+export function createServices(context: Context) {
+  const cities = new Cities(context);
+  const accounts = new Accounts(context, cities);
+  const sessions = new Sessions(context, accounts);
+  const emailSignIn = new EmailSignIn(context, sessions);
+
+  const rooms = new Rooms(context, cities);
+  const crews = new Crews(context, cities);
+  const djs = new Djs(context, cities);
+  const parties = new Parties(context, cities);
+  const partyEditor = new PartyEditor(context, parties);
+
+  const board = new RoomBoard(context, cities, rooms, parties);
+  const checkIns = new CheckIns(context, cities, board);
+
+  return {
+    ...context,
+    cities,
+    accounts,
+    sessions,
+    emailSignIn,
+    rooms,
+    crews,
+    djs,
+    parties,
+    partyEditor,
+    board,
+    checkIns,
+  };
+}

@@ -1,0 +1,100 @@
+import { join, resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import { BACKEND_ROOT } from './paths';
+
+export type Command = 'local' | 'stand-in' | 'serve';
+
+export interface Settings {
+  mode: 'local' | 'production';
+  host: string;
+  port: number;
+  /** PostgreSQL by its URL, else the embedded database: in a folder, or in memory without one. */
+  database: { url: string } | { directory?: string };
+  mediaDirectory: string;
+  webDirectory: string;
+  /** Without a trailing slash. */
+  publicUrl: string;
+  /** Null in local mode, whose mail goes to the mailbox page. */
+  smtp: { url: string; from: string } | null;
+  adminEmails: string[];
+  rateLimitScale: number;
+  trustedProxies: string[];
+  logLevel: string;
+}
+
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+const listSchema = z
+  .string()
+  .default('')
+  .transform((list) =>
+    list
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  );
+
+const urlSchema = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({
+    protocol,
+    abort: true,
+    error: ({ input }) => `${input ? 'must be a URL' : 'is required'}, such as ${example}`,
+  });
+
+const publicUrlSchema = urlSchema(/^https?$/, 'https://nightlife.example');
+
+const commonSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(4000),
+  DATA_DIR: z.string().default('.data'),
+  PUBLIC_URL: publicUrlSchema.optional(),
+  ADMIN_EMAILS: listSchema,
+  RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
+  TRUSTED_PROXIES: listSchema,
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+});
+
+const productionSchema = commonSchema.extend({
+  DATABASE_URL: urlSchema(/^postgres(ql)?$/, 'postgres://user:password@127.0.0.1/nightlife'),
+  PUBLIC_URL: publicUrlSchema.refine((url) => {
+    const { protocol, hostname } = new URL(url);
+    return protocol === 'https:' || LOOPBACK_HOSTS.includes(hostname);
+  }, 'must be https unless it is loopback'),
+  SMTP_URL: urlSchema(/^smtps?$/, 'smtp://127.0.0.1:2525'),
+  MAIL_FROM: z
+    .string('is required, such as "Nightlife <hello@nightlife.example>"')
+    .includes('@', 'must hold an email address'),
+});
+
+function read<Schema extends z.ZodType>(schema: Schema, env: NodeJS.ProcessEnv): z.output<Schema> {
+  const given = Object.entries(env).filter(([, value]) => value?.trim());
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+  throw new Error(faults.join('\n'));
+}
+
+/** Local mode ignores `DATABASE_URL` and `SMTP_URL`, so demo data never reaches a real service. */
+export function readSettings(command: Command, env: NodeJS.ProcessEnv): Settings {
+  const production = command === 'serve' ? read(productionSchema, env) : null;
+  const common = production ?? read(commonSchema, env);
+  const dataDirectory = resolve(common.DATA_DIR);
+  const embedded = command === 'local' ? { directory: join(dataDirectory, 'database') } : {};
+
+  return {
+    mode: production ? 'production' : 'local',
+    host: common.HOST,
+    port: common.PORT,
+    database: production ? { url: production.DATABASE_URL } : embedded,
+    mediaDirectory: join(dataDirectory, 'media'),
+    webDirectory: join(BACKEND_ROOT, '../frontend/dist'),
+    publicUrl: (common.PUBLIC_URL ?? `http://localhost:${common.PORT}`).replace(/\/+$/, ''),
+    smtp: production && { url: production.SMTP_URL, from: production.MAIL_FROM },
+    adminEmails: common.ADMIN_EMAILS,
+    rateLimitScale: common.RATE_LIMIT_SCALE,
+    trustedProxies: common.TRUSTED_PROXIES,
+    logLevel: common.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,78 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { afterAll, beforeAll } from 'vitest';
+
+import { startServer } from '../../src/server';
+import { readSettings } from '../../src/settings';
+import { ADMIN_EMAIL, createCast } from './cast';
+import { createDatabase, POSTGRES_URL } from './postgres';
+import { startSmtp } from './smtp';
+
+/** 20:00 on a Friday in New York. */
+export const FRIDAY_EVENING = '2027-01-08T20:00:00-05:00';
+
+export function testClock(start = FRIDAY_EVENING) {
+  let now = Date.parse(start);
+  return {
+    now: () => now,
+    set: (time) => void (now = typeof time === 'number' ? time : Date.parse(time)),
+    advance: (milliseconds) => void (now += milliseconds),
+  };
+}
+
+/** The real server in production mode, on a database of its own, with an SMTP listener and a clock that tests move. */
+export async function startWorld({ env = {}, start = FRIDAY_EVENING } = {}) {
+  const smtp = await startSmtp();
+  const postgres = POSTGRES_URL ? await createDatabase() : undefined;
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'nightlife-test-'));
+  const clock = testClock(start);
+  const settings = {
+    ...readSettings('serve', {
+      PORT: '0',
+      DATA_DIR: dataDirectory,
+      DATABASE_URL: postgres?.url ?? 'postgres://unused',
+      PUBLIC_URL: 'https://nightlife.example',
+      SMTP_URL: smtp.url,
+      MAIL_FROM: 'Nightlife <hello@nightlife.example>',
+      ADMIN_EMAILS: ADMIN_EMAIL,
+      RATE_LIMIT_SCALE: '1000',
+      LOG_LEVEL: 'error',
+      ...env,
+    }),
+    ...(!postgres && { database: {} }),
+  };
+
+  const instances = [];
+  /** On PostgreSQL, each further call adds an instance to the same install. */
+  async function addInstance() {
+    instances.push(await startServer(settings, clock));
+    return instances.at(-1);
+  }
+  const { url, services } = await addInstance();
+
+  return {
+    ...(await createCast({ url, codeFor: smtp.codeFor, now: clock.now })),
+    url,
+    services,
+    db: services.db,
+    settings,
+    postgres,
+    smtp,
+    clock,
+    addInstance,
+    async close() {
+      for (const instance of instances) await instance.close();
+      await Promise.all([smtp.close(), postgres?.drop(), rm(dataDirectory, { recursive: true })]);
+    },
+  };
+}
+
+/** One world for a test file, filled in before its first test. */
+export function sharedWorld(options?) {
+  const world = {} as Awaited<ReturnType<typeof startWorld>>;
+  beforeAll(async () => void Object.assign(world, await startWorld(options)));
+  afterAll(() => world.close());
+  return world;
+}
