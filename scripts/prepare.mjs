@@ -1,0 +1,3 @@
+import { install, performIfStale, server, web } from './steps.mjs';
+
+for (const step of [install, server, web]) performIfStale(step);
