@@ -1,0 +1,27 @@
+import { DAY, SECOND } from '@nightlife/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+
+const CACHE_LIFE = 14 * DAY;
+
+/** What stays readable after a cold start with no network. Lanes grow without bound, so they don't. */
+const KEPT_ON_DISK = ['health', 'cities', 'me', 'vibes', 'spotlight', 'parties', 'party'];
+
+// The HTTP client decides what is offline, and a failure shows its retry at once.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { staleTime: 30 * SECOND, gcTime: CACHE_LIFE, retry: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
+  persister: createAsyncStoragePersister({ storage: AsyncStorage }),
+  maxAge: CACHE_LIFE,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ queryKey, state }) =>
+      state.data !== undefined && KEPT_ON_DISK.includes(String(queryKey[0])),
+  },
+};

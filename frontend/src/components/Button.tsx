@@ -1,0 +1,95 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useAccent } from '@/hooks/useCities';
+import { colors, radius, space, tint, TOUCH_TARGET } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = ComponentProps<typeof Touchable> & { label: string };
+
+export function Button({
+  label,
+  icon,
+  outline,
+  busy,
+  disabled,
+  style,
+  ...props
+}: Props & { icon?: IconName; outline?: boolean; busy?: boolean }): ReactElement {
+  const accent = useAccent();
+  const color = outline ? colors.text : colors.ground;
+  const look = { borderColor: accent, backgroundColor: outline ? tint(accent, 0.16) : accent };
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.button, look, style]}
+      {...props}
+    >
+      {busy ? (
+        <ActivityIndicator color={color} />
+      ) : (
+        icon && <Icon name={icon} size={17} color={color} />
+      )}
+      <Text variant="label" color={color} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TextButton({ label, style, ...props }: Props): ReactElement {
+  return (
+    <Touchable style={[styles.target, style]} {...props}>
+      <Text variant="detail" color={useAccent()} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** `round` gives it the dark disc that it needs over a picture. */
+export function IconButton({
+  label,
+  icon,
+  color,
+  round,
+  style,
+  ...props
+}: Props & { icon: IconName; color?: string; round?: boolean }): ReactElement {
+  return (
+    <Touchable aria-label={label} style={[styles.target, round && styles.round, style]} {...props}>
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  label: { fontSize: 13, flexShrink: 1 },
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  round: {
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+});

@@ -1,0 +1,56 @@
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAccent, useCurrentCity } from '@/hooks/useCities';
+import { setCurrentCity } from '@/store/city';
+import { radius, space, tint, TOUCH_TARGET } from '@/theme';
+
+import { CityList } from './CityList';
+import { Icon } from './Icon';
+import { Sheet, type SheetHandle } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function CityStamp(): ReactElement {
+  const city = useCurrentCity();
+  const accent = useAccent();
+  const sheet = useRef<SheetHandle>(null);
+
+  function choose(cityId: string): void {
+    setCurrentCity(cityId);
+    sheet.current?.dismiss();
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={city ? `Change city, now ${city.name}` : 'Change city'}
+        onPress={() => sheet.current?.present()}
+        style={[styles.stamp, { borderColor: accent, backgroundColor: tint(accent, 0.12) }]}
+      >
+        <Icon name="location" size={14} color={accent} />
+        <Text variant="label" color={accent} numberOfLines={1} style={styles.name}>
+          {city?.name ?? 'City'}
+        </Text>
+        <Icon name="chevron-down" size={14} color={accent} />
+      </Touchable>
+      <Sheet ref={sheet} title="Where are you going out?">
+        <CityList chosenId={city?.id} onChoose={choose} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stamp: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  name: { flexShrink: 1 },
+});

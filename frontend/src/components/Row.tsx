@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { space } from '@/theme';
+
+export function Row({
+  gap = space.sm,
+  wrap,
+  style,
+  ...props
+}: ViewProps & { gap?: number; wrap?: boolean }): ReactElement {
+  return (
+    <View
+      style={[
+        { flexDirection: 'row', alignItems: 'center', gap },
+        wrap && { flexWrap: 'wrap' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** Takes the rest of a row, and lets its text wrap. */
+export function Fill({ style, ...props }: ViewProps): ReactElement {
+  return <View style={[{ flex: 1, gap: 2 }, style]} {...props} />;
+}

@@ -1,0 +1,110 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAccent } from '@/hooks/useCities';
+import { useHealth, useIsOffline } from '@/hooks/useServer';
+import { colors, space, tint } from '@/theme';
+
+import { CityStamp } from './CityStamp';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function OfflineBanner(): ReactElement | null {
+  if (!useIsOffline()) return null;
+  return (
+    <Text role="alert" variant="detail" color={colors.ground} centered style={styles.offline}>
+      Offline
+    </Text>
+  );
+}
+
+/** The dark ground, with a glow in the city's colour. */
+export function Screen({
+  header,
+  children,
+}: {
+  header?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const accent = useAccent();
+  return (
+    <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
+      <LinearGradient
+        colors={[tint(accent, 0.22), tint(accent, 0)]}
+        start={{ x: 1, y: 0 }}
+        end={{ x: 0.4, y: 0.45 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {header}
+      <OfflineBanner />
+      {children}
+    </View>
+  );
+}
+
+export function Wordmark(): ReactElement {
+  const isDemo = useHealth()?.mode === 'local';
+  return (
+    <View>
+      <Text variant="heading" maxFontSizeMultiplier={1.2} style={styles.wordmark}>
+        NIGHTLIFE
+      </Text>
+      {isDemo && (
+        <Text variant="caption" color={colors.muted}>
+          Demo data
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A tab's screen, under the wordmark and the city stamp. */
+export function TabScreen({ children }: { children: ReactNode }): ReactElement {
+  const accent = useAccent();
+  const header = (
+    <>
+      <Row style={styles.header}>
+        <Wordmark />
+        <CityStamp />
+      </Row>
+      <LinearGradient
+        colors={[tint(accent, 0), accent, tint(accent, 0)]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.rule}
+      />
+    </>
+  );
+  return <Screen header={header}>{children}</Screen>;
+}
+
+/** Scrolling content that stays clear of the keyboard and the home bar. */
+export function Page({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  header: {
+    justifyContent: 'space-between',
+    paddingHorizontal: space.side,
+    paddingVertical: space.md,
+  },
+  wordmark: { letterSpacing: 4 },
+  rule: { height: 1, marginHorizontal: space.side },
+  offline: { padding: space.xs, backgroundColor: colors.warning },
+  page: { padding: space.side, gap: space.lg },
+});

@@ -1,0 +1,58 @@
+import { SECOND } from '@nightlife/core';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hideToast, useToast } from '@/store/toast';
+import { colors, radius, space } from '@/theme';
+
+import { TextButton } from './Button';
+import { Fill } from './Row';
+import { Text } from './Text';
+
+const TAB_BAR_CLEARANCE = 84;
+
+export function Toast(): ReactElement | null {
+  const toast = useToast((state) => state.toast);
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, 5 * SECOND);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeInDown.duration(200)}
+      style={[styles.toast, { bottom }]}
+    >
+      <Fill>
+        <Text variant="strong">{toast.message}</Text>
+      </Fill>
+      {toast.action && <TextButton label={toast.action.label} onPress={toast.action.run} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: space.side,
+    right: space.side,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.floating,
+  },
+});

@@ -1,0 +1,64 @@
+import type { Party } from '@nightlife/core';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccent } from '@/hooks/useCities';
+import { useNow } from '@/hooks/useNow';
+import { colors, radius, space } from '@/theme';
+
+import { Card } from '../Card';
+import { Picture } from '../Picture';
+import { Fill } from '../Row';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { InterestedStar } from './InterestedStar';
+import { entryWords, lineupWords, whenWords } from './partyWords';
+import { useOpenParty } from './useOpenParty';
+
+const FLYER_WIDTH = 76;
+
+/** `children` is a last line, such as why the card is there or the state of its reminder. */
+export function PartyCard({
+  party,
+  children,
+}: {
+  party: Party;
+  children?: ReactNode;
+}): ReactElement {
+  const kind = party.isBrunch ? 'Brunch fete' : party.isDayParty && 'Day party';
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={useOpenParty(party)} style={styles.body}>
+        <View style={styles.flyer}>
+          <Picture url={party.flyerUrl} thumbhash={party.flyerThumbhash} width={FLYER_WIDTH} />
+        </View>
+        <Fill>
+          <Text variant="detail" color={useAccent()}>
+            {whenWords(party, useNow())}
+          </Text>
+          <Text variant="strong" style={party.status === 'cancelled' && styles.cancelled}>
+            {party.title}
+          </Text>
+          <Text variant="detail" color={colors.muted}>
+            {[party.room.name, kind].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="detail" color={colors.muted}>
+            {entryWords(party)}
+          </Text>
+          <Text variant="detail" color={colors.muted}>
+            {lineupWords(party)}
+          </Text>
+          {children}
+        </Fill>
+      </Touchable>
+      <InterestedStar party={party} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1, flexDirection: 'row', gap: space.md, padding: 10, paddingRight: 0 },
+  flyer: { width: FLYER_WIDTH, borderRadius: radius.control - 2, overflow: 'hidden' },
+  cancelled: { textDecorationLine: 'line-through' },
+});

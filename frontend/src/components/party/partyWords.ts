@@ -1,0 +1,43 @@
+import {
+  doorsTime,
+  duration,
+  HOUR,
+  type Instant,
+  nightName,
+  nightOf,
+  type Party,
+  partyNight,
+} from '@nightlife/core';
+
+import { READER_ZONE } from '@/hooks/useNow';
+
+const COUNTDOWN_FROM = 6 * HOUR;
+const NAMES_SHOWN = 2;
+
+export const doorsWords = (party: Party): string => `Doors ${doorsTime(party, READER_ZONE)}`;
+
+export const nightWords = (party: Party, now: Instant): string =>
+  nightName(partyNight(party, party.timezone), nightOf(now, party.timezone));
+
+/** "Tomorrow · Doors 10 PM", counting down as doors come near. */
+export function whenWords(party: Party, now: Instant): string {
+  const wait = Date.parse(party.doorsAt) - now;
+  if (party.status === 'cancelled' || wait > COUNTDOWN_FROM)
+    return `${nightWords(party, now)} · ${doorsWords(party)}`;
+  return `${doorsWords(party)} · ${wait > 0 ? `in ${duration(wait)}` : 'on now'}`;
+}
+
+export function entryWords({ status, coverText, doorAge, ticketUrl }: Party): string {
+  const tickets = ticketUrl ? 'Tickets' : 'At the door';
+  return `${coverText} · ${doorAge}+ · ${status === 'cancelled' ? 'Cancelled' : tickets}`;
+}
+
+export function lineupWords({ lineup }: Party): string {
+  const names = lineup
+    .slice(0, NAMES_SHOWN)
+    .map(({ name }) => name)
+    .join(', ');
+  return lineup.length > NAMES_SHOWN
+    ? `${names} +${lineup.length - NAMES_SHOWN}`
+    : names || 'Lineup to come';
+}

@@ -1,0 +1,14 @@
+import { type Instant, SECOND } from '@nightlife/core';
+import { useEffect, useState } from 'react';
+
+/** The time, often enough for words that count minutes. */
+export function useNow(): Instant {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const ticking = setInterval(() => setNow(Date.now()), 15 * SECOND);
+    return () => clearInterval(ticking);
+  }, []);
+  return now;
+}
+
+export const READER_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,0 +1,77 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+
+import { Page, Screen } from '@/components/Screen';
+import { Awaiting } from '@/components/States';
+import { push } from '@/device/push';
+import { useMe } from '@/hooks/useAccount';
+import { useReminderSync } from '@/hooks/useReminderSync';
+import { useConnectionWatch } from '@/hooks/useServer';
+import { PartyScreen } from '@/screens/party/PartyScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { useSession } from '@/store/session';
+import { colors } from '@/theme';
+
+import { linking, type StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+// Its forms bring zod with them, which a signed-in person should not wait for.
+const Onboarding = lazy(async () => ({
+  default: (await import('@/screens/onboarding/Onboarding')).Onboarding,
+}));
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
+
+function SignedIn(): ReactElement {
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setReady] = useState(false);
+  useReminderSync();
+  useEffect(
+    () => (isReady ? push.onOpenParty((id) => navigation.navigate('Party', { id })) : undefined),
+    [isReady, navigation],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Party" component={PartyScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+/** Navigation mounts only after onboarding, so the link that opened the app is still there to follow. */
+export function Root(): ReactElement {
+  const isSignedIn = useSession((state) => state.token !== null);
+  const me = useMe();
+  useConnectionWatch();
+
+  if (isSignedIn && !me.data)
+    return (
+      <Screen>
+        <Page>
+          <Awaiting query={me} height={320} />
+        </Page>
+      </Screen>
+    );
+  if (isSignedIn && me.data?.onboarded) return <SignedIn />;
+  return (
+    <Suspense>
+      <Onboarding me={isSignedIn ? me.data : undefined} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,111 @@
+import type { Party, Room } from '@nightlife/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Tag } from '@/components/Chip';
+import { InterestedStar } from '@/components/party/InterestedStar';
+import { doorsWords, entryWords, lineupWords } from '@/components/party/partyWords';
+import { useOpenParty } from '@/components/party/useOpenParty';
+import { Picture, Shade } from '@/components/Picture';
+import { RoomStatus } from '@/components/RoomStatus';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { colors, space, TOUCH_TARGET } from '@/theme';
+
+export const SPOTLIGHT_HEIGHT = 290;
+
+interface Placement {
+  reason: string;
+  width: number;
+}
+
+interface HeroProps extends Placement {
+  picture: ReactElement;
+  eyebrow: string | null;
+  title: string;
+  corner?: ReactElement;
+  children: ReactNode;
+  onPress(): void;
+}
+
+function Hero({
+  reason,
+  width,
+  picture,
+  eyebrow,
+  title,
+  corner,
+  children,
+  onPress,
+}: HeroProps): ReactElement {
+  return (
+    <Card style={{ width }}>
+      {picture}
+      <Shade />
+      <Touchable onPress={onPress} style={styles.body}>
+        <View style={styles.reason}>
+          <Tag label={reason} />
+        </View>
+        <View style={styles.words}>
+          {eyebrow && (
+            <Text variant="label" color={colors.gold}>
+              {eyebrow}
+            </Text>
+          )}
+          <Text variant="title" numberOfLines={3}>
+            {title}
+          </Text>
+          {children}
+        </View>
+      </Touchable>
+      <View style={styles.corner}>{corner}</View>
+    </Card>
+  );
+}
+
+export function PartyHero({ party, ...placement }: Placement & { party: Party }): ReactElement {
+  return (
+    <Hero
+      {...placement}
+      picture={<Picture url={party.flyerUrl} thumbhash={party.flyerThumbhash} />}
+      eyebrow={party.room.name}
+      title={party.title}
+      corner={<InterestedStar party={party} round />}
+      onPress={useOpenParty(party)}
+    >
+      <Text variant="detail">{`${doorsWords(party)} · ${entryWords(party)}`}</Text>
+      <Text variant="detail">{lineupWords(party)}</Text>
+    </Hero>
+  );
+}
+
+export function RoomHero({ room, ...placement }: Placement & { room: Room }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Hero
+      {...placement}
+      picture={<Picture url={null} />}
+      eyebrow={room.area}
+      title={room.name}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
+    >
+      <RoomStatus room={room} />
+      {room.address && <Text variant="detail">{room.address}</Text>}
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flexGrow: 1,
+    minHeight: SPOTLIGHT_HEIGHT,
+    justifyContent: 'space-between',
+    gap: space.lg,
+    padding: space.lg,
+  },
+  reason: { marginRight: TOUCH_TARGET },
+  words: { gap: space.xs },
+  corner: { position: 'absolute', top: space.md, right: space.md },
+});

@@ -1,0 +1,62 @@
+import { hasEnded, type Party } from '@nightlife/core';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ReminderLine } from '@/components/party/ReminderLine';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useNow } from '@/hooks/useNow';
+import { useInterest } from '@/hooks/useVibes';
+import { colors, space } from '@/theme';
+
+export function PartyActions({ party }: { party: Party }): ReactElement {
+  const { vibe, toggle } = useInterest(party);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.side);
+  const isOver = hasEnded(party, useNow());
+  const isOff = isOver || party.status === 'cancelled';
+  const { ticketUrl } = party;
+
+  return (
+    <View style={[styles.actions, { paddingBottom }]}>
+      {isOff && (
+        <Text role="alert" variant="strong" color={colors.live} centered>
+          {isOver ? 'This party has ended' : 'This party is cancelled'}
+        </Text>
+      )}
+      {vibe && !isOff && (
+        <Card padded>
+          <ReminderLine vibe={vibe} />
+        </Card>
+      )}
+      <Row gap={10}>
+        <Button
+          outline
+          label="Interested"
+          icon={vibe ? 'star' : 'star-outline'}
+          active={!!vibe}
+          disabled={isOff && !vibe}
+          onPress={toggle}
+          style={styles.half}
+        />
+        {ticketUrl && !isOff && (
+          <Button
+            role="link"
+            label="Tickets"
+            icon="open-outline"
+            onPress={() => openURL(ticketUrl)}
+            style={styles.half}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: space.side, paddingTop: space.sm, gap: 10 },
+  half: { flex: 1 },
+});
