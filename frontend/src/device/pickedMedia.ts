@@ -1,0 +1,10 @@
+export type MediaSource = 'camera-photo' | 'camera-video' | 'gallery' | 'gallery-photo';
+
+export interface PickedMedia {
+  kind: 'photo' | 'video';
+  uri: string;
+  /** Null for a photo, and for a clip whose length the device cannot read. */
+  durationS: number | null;
+  /** What `FormData.append` takes on this platform. */
+  formPart: Blob;
+}

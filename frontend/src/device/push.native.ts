@@ -1,0 +1,121 @@
+import { type Reminder, SECOND } from '@nightlife/core';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import { bindLedger } from './ledger';
+import type { Permission, PushService } from './pushService';
+
+const CHANNEL_ID = 'reminders';
+const AT_ONCE = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+/** iOS keeps 64 and drops the rest without a word. */
+const CAPACITY = 60;
+/** From Android 14 an alarm may run an hour late, and the library cannot tell whether it will. */
+const FIRST_INEXACT_ANDROID = 34;
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+const reminderId = (partyId: string): string => `reminder:${partyId}`;
+
+/** Android needs the channel before it will prompt for permission or show anything. */
+async function openChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Party reminders and changes',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function permissionOf(answer: Notifications.NotificationPermissionsStatus): Permission {
+  if (answer.granted) return 'granted';
+  return answer.canAskAgain ? 'undecided' : 'denied';
+}
+
+export const push: PushService = {
+  place: 'phone',
+  capacity: CAPACITY,
+  keepsTime: Platform.OS !== 'android' || Platform.Version < FIRST_INEXACT_ANDROID,
+
+  register: (token) =>
+    bindLedger(token, async () => {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    }),
+
+  async scheduleReminder(partyId, at, { doorsAt, title, body }) {
+    // The system drops a date that has passed by the time it reads it.
+    const isDue = at < Date.now() + SECOND;
+    if (isDue) await push.cancelNotice(partyId);
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: reminderId(partyId),
+      // iOS does not report a trigger's date back, so the times travel in the data.
+      content: { title, body, sound: true, data: { partyId, doorsAt, at } },
+      trigger: isDue
+        ? AT_ONCE
+        : {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: at,
+            channelId: CHANNEL_ID,
+          },
+    });
+  },
+
+  async cancelNotice(partyId, words) {
+    await Notifications.cancelScheduledNotificationAsync(reminderId(partyId));
+    if (!words) return;
+    await Notifications.dismissNotificationAsync(reminderId(partyId));
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: `notice:${partyId}`,
+      content: { title: words.title, body: words.body, sound: true, data: { partyId } },
+      trigger: AT_ONCE,
+    });
+  },
+
+  async pending() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.flatMap(({ content: { title, body, data } }): Reminder[] => {
+      const { partyId, doorsAt, at } = data ?? {};
+      return typeof partyId === 'string' && typeof doorsAt === 'number' && typeof at === 'number'
+        ? [{ partyId, doorsAt, at, title: title ?? '', body: body ?? '' }]
+        : [];
+    });
+  },
+
+  isInSight: () => true,
+  wasSeen: () => true,
+
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async askPermission() {
+    await openChannel();
+    const { granted } = await Notifications.requestPermissionsAsync();
+    return granted ? 'granted' : 'denied';
+  },
+
+  openSettings: () => void Linking.openSettings(),
+
+  onOpenParty(listener) {
+    const open = (response: Notifications.NotificationResponse | null): void => {
+      const partyId = response?.notification.request.content.data?.partyId;
+      if (typeof partyId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(partyId);
+    };
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+
+  onShown(listener) {
+    const subscription = Notifications.addNotificationReceivedListener(() => listener());
+    return () => subscription.remove();
+  },
+};
