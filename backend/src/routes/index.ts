@@ -20,6 +20,7 @@ import { guards } from './plugins/guards';
 import { openApi } from './plugins/openApi';
 import { sendRefusal } from './plugins/refusals';
 import { webApp } from './plugins/webApp';
+import { roomImportRoutes } from './roomImport';
 import { roomRoutes } from './rooms';
 import type { App, Routes } from './types';
 
@@ -31,6 +32,7 @@ const RESOURCES: Routes[] = [
   accountRoutes,
   cityRoutes,
   roomRoutes,
+  roomImportRoutes,
   crewRoutes,
   partyRoutes,
   mediaRoutes,

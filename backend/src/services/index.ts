@@ -10,6 +10,7 @@ import { Rooms } from './catalog/rooms';
 import type { Context } from './context';
 import { CheckIns } from './crowd/checkIns';
 import { RoomBoard } from './crowd/roomBoard';
+import { RoomImporter } from './import/importRooms';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -22,6 +23,7 @@ export function createServices(context: Context) {
   const emailSignIn = new EmailSignIn(context, sessions);
 
   const rooms = new Rooms(context, cities);
+  const roomImporter = new RoomImporter(context, cities);
   const crews = new Crews(context, cities);
   const djs = new Djs(context, cities);
   const parties = new Parties(context, cities);
@@ -37,6 +39,7 @@ export function createServices(context: Context) {
     sessions,
     emailSignIn,
     rooms,
+    roomImporter,
     crews,
     djs,
     parties,

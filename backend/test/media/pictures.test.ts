@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { describe, expect } from 'vitest';
 
+import { mediaUrl } from '../../src/services/media';
 import {
   endlessUpload,
   expectNothingKept,
@@ -15,7 +16,6 @@ import {
   test,
   upload,
 } from './support';
-import { mediaUrl } from '../../src/services/media';
 
 const plain = (width: number, height: number, background = 'red') =>
   sharp({ create: { width, height, channels: 3, background } });
