@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 interface Props<Value> {
   options: readonly { value: Value; label: string; live?: boolean }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segments<Value extends string>({

@@ -19,8 +19,8 @@ import { enqueue, useInterestQueue } from '@/store/interestQueue';
 import { showToast } from '@/store/toast';
 
 import { useMe } from './useAccount';
-import { READER_ZONE } from './useNow';
 import { askNotificationPermission } from './useNotificationPermission';
+import { READER_ZONE } from './useNow';
 
 export const VIBES_POLL = 20 * SECOND;
 
