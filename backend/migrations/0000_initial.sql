@@ -225,7 +225,17 @@ CREATE TABLE "secrets" (
 CREATE TABLE "deliveries" (
 	"notice_id" uuid NOT NULL,
 	"channel" "delivery_channel" NOT NULL,
-	"delivered_at" timestamp (3) with time zone NOT NULL
+	"delivered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "deliveries_notice_id_channel_pk" PRIMARY KEY("notice_id","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "holds" (
+	"session_id" text NOT NULL,
+	"party_id" uuid NOT NULL,
+	"doors_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "holds_session_id_party_id_pk" PRIMARY KEY("session_id","party_id")
 );
 --> statement-breakpoint
 CREATE TABLE "interests" (
@@ -236,6 +246,8 @@ CREATE TABLE "interests" (
 	"marked_at" timestamp (3) with time zone NOT NULL,
 	"lead_min" integer,
 	"retimed_at" timestamp (3) with time zone,
+	"marked_doors_at" timestamp (3) with time zone,
+	"marked_room_id" uuid,
 	CONSTRAINT "interests_user_id_party_id_pk" PRIMARY KEY("user_id","party_id")
 );
 --> statement-breakpoint
@@ -245,7 +257,9 @@ CREATE TABLE "notices" (
 	"party_id" uuid NOT NULL,
 	"kind" "notice_kind" NOT NULL,
 	"doors_at" timestamp (3) with time zone NOT NULL,
-	"due_at" timestamp (3) with time zone NOT NULL
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"mail_at" timestamp (3) with time zone,
+	"leased_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 ALTER TABLE "crews" ADD CONSTRAINT "crews_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -283,8 +297,11 @@ ALTER TABLE "user_nameplates" ADD CONSTRAINT "user_nameplates_nameplate_id_namep
 ALTER TABLE "users" ADD CONSTRAINT "users_home_city_cities_id_fk" FOREIGN KEY ("home_city") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_worn_nameplate_id_nameplates_id_fk" FOREIGN KEY ("worn_nameplate_id") REFERENCES "public"."nameplates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holds" ADD CONSTRAINT "holds_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holds" ADD CONSTRAINT "holds_party_id_parties_id_fk" FOREIGN KEY ("party_id") REFERENCES "public"."parties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interests" ADD CONSTRAINT "interests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interests" ADD CONSTRAINT "interests_party_id_parties_id_fk" FOREIGN KEY ("party_id") REFERENCES "public"."parties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interests" ADD CONSTRAINT "interests_marked_room_id_rooms_id_fk" FOREIGN KEY ("marked_room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_party_id_parties_id_fk" FOREIGN KEY ("party_id") REFERENCES "public"."parties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "parties_ends_at_index" ON "parties" USING btree ("ends_at");--> statement-breakpoint
@@ -303,4 +320,7 @@ CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--
 CREATE INDEX "follows_target_id_index" ON "follows" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
-CREATE INDEX "interests_party_id_index" ON "interests" USING btree ("party_id");
+CREATE INDEX "interests_party_id_index" ON "interests" USING btree ("party_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_user_id_party_id_kind_doors_at_index" ON "notices" USING btree ("user_id","party_id","kind","doors_at");--> statement-breakpoint
+CREATE INDEX "notices_party_id_index" ON "notices" USING btree ("party_id");--> statement-breakpoint
+CREATE INDEX "notices_mail_at_index" ON "notices" USING btree ("mail_at") WHERE "notices"."mail_at" is not null;

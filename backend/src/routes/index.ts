@@ -23,6 +23,8 @@ import { webApp } from './plugins/webApp';
 import { roomImportRoutes } from './roomImport';
 import { roomRoutes } from './rooms';
 import type { App, Routes } from './types';
+import { unsubscribeRoutes } from './unsubscribe';
+import { vibeRoutes } from './vibes';
 
 const PLUGINS: Routes[] = [access, guards, webApp, requireStatedAccess, openApi];
 
@@ -35,6 +37,8 @@ const RESOURCES: Routes[] = [
   roomImportRoutes,
   crewRoutes,
   partyRoutes,
+  vibeRoutes,
+  unsubscribeRoutes,
   mediaRoutes,
 ];
 

@@ -11,6 +11,10 @@ import type { Context } from './context';
 import { CheckIns } from './crowd/checkIns';
 import { RoomBoard } from './crowd/roomBoard';
 import { RoomImporter } from './import/importRooms';
+import { NoticeMail } from './vibes/noticeMail';
+import { Notices } from './vibes/notices';
+import { Unsubscribe } from './vibes/unsubscribe';
+import { Vibes } from './vibes/vibes';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -29,6 +33,11 @@ export function createServices(context: Context) {
   const parties = new Parties(context, cities);
   const partyEditor = new PartyEditor(context, parties);
 
+  const vibes = new Vibes(context, parties);
+  const notices = new Notices(context);
+  const unsubscribe = new Unsubscribe(context, accounts);
+  const noticeMail = new NoticeMail(context, unsubscribe);
+
   const board = new RoomBoard(context, cities, rooms, parties);
   const checkIns = new CheckIns(context, cities, board);
 
@@ -44,6 +53,10 @@ export function createServices(context: Context) {
     djs,
     parties,
     partyEditor,
+    vibes,
+    notices,
+    unsubscribe,
+    noticeMail,
     board,
     checkIns,
   };

@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { mediaUrl } from '../media';
 import { LazyMirror } from '../mirror';
 import { notFound } from '../refusal';
+import { retimeForLead } from '../vibes/schedule';
 
 export class Accounts {
   private readonly mirror: LazyMirror<Me | undefined>;
@@ -46,6 +47,12 @@ export class Accounts {
         .set({ ...changes, termsAcceptedAt })
         .where(eq(users.id, id));
       announce('user', id);
+
+      const { reminderLeadMin = before.reminderLeadMin } = changes;
+      if (reminderLeadMin !== before.reminderLeadMin) {
+        await retimeForLead(tx, id, this.context.clock.now());
+      }
+      if ('reminderLeadMin' in changes || 'notificationsOn' in changes) announce('vibes', id);
     });
     return this.require(id);
   }

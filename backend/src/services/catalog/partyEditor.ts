@@ -15,6 +15,7 @@ import { type Db, only } from '../../models/database';
 import { collections, crews, djs, parties, type PartyRow, rooms } from '../../models/tables';
 import type { Context } from '../context';
 import { forbidden, invalid } from '../refusal';
+import { noticePartyEdit } from '../vibes/schedule';
 import { noLongerListed, type Parties } from './parties';
 
 type Times = Pick<PartyRow, keyof PartyTimes>;
@@ -97,11 +98,10 @@ export class PartyEditor {
       if (!before) throw noLongerListed();
       requireMember(editor, before.crewId);
 
-      await tx
-        .update(parties)
-        .set(await changesFor(tx, before))
-        .where(isParty);
+      const changes = await changesFor(tx, before);
+      const after = only(await tx.update(parties).set(changes).where(isParty).returning());
       announce('party', id);
+      announce('vibes', await noticePartyEdit(tx, before, after, this.context.clock.now()));
       return before;
     });
   }
