@@ -12,6 +12,7 @@ import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { cityRoutes } from './cities';
 import { crewRoutes } from './crews';
+import { feedRoutes } from './feed';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
 import { partyRoutes } from './parties';
@@ -20,8 +21,10 @@ import { guards } from './plugins/guards';
 import { openApi } from './plugins/openApi';
 import { sendRefusal } from './plugins/refusals';
 import { webApp } from './plugins/webApp';
+import { postRoutes } from './posts';
 import { roomImportRoutes } from './roomImport';
 import { roomRoutes } from './rooms';
+import { socialRoutes } from './social';
 import type { App, Routes } from './types';
 import { unsubscribeRoutes } from './unsubscribe';
 import { vibeRoutes } from './vibes';
@@ -39,6 +42,9 @@ const RESOURCES: Routes[] = [
   partyRoutes,
   vibeRoutes,
   unsubscribeRoutes,
+  postRoutes,
+  socialRoutes,
+  feedRoutes,
   mediaRoutes,
 ];
 

@@ -10,7 +10,17 @@ import { Rooms } from './catalog/rooms';
 import type { Context } from './context';
 import { CheckIns } from './crowd/checkIns';
 import { RoomBoard } from './crowd/roomBoard';
+import { DiscoverLane } from './feed/discoverLane';
+import { Feed } from './feed/feed';
+import { FollowingLane } from './feed/followingLane';
+import { LiveLane } from './feed/liveLane';
+import { Spotlights } from './feed/spotlights';
+import { Viewers } from './feed/viewers';
 import { RoomImporter } from './import/importRooms';
+import { PostEditor } from './posts/postEditor';
+import { Posts } from './posts/posts';
+import { Follows } from './social/follows';
+import { Hearts } from './social/hearts';
 import { NoticeMail } from './vibes/noticeMail';
 import { Notices } from './vibes/notices';
 import { Unsubscribe } from './vibes/unsubscribe';
@@ -41,6 +51,19 @@ export function createServices(context: Context) {
   const board = new RoomBoard(context, cities, rooms, parties);
   const checkIns = new CheckIns(context, cities, board);
 
+  const posts = new Posts(context, accounts);
+  const postEditor = new PostEditor(context, cities, parties, board);
+  const follows = new Follows(context, accounts, crews);
+  const hearts = new Hearts(context);
+
+  const viewers = new Viewers(context, follows);
+  const spotlights = new Spotlights(context, cities, parties, board, viewers);
+  const feed = new Feed(context, cities, viewers, {
+    discover: new DiscoverLane(context, posts),
+    live: new LiveLane(context, posts),
+    following: new FollowingLane(context, posts, parties, crews),
+  });
+
   return {
     ...context,
     cities,
@@ -59,5 +82,11 @@ export function createServices(context: Context) {
     noticeMail,
     board,
     checkIns,
+    posts,
+    postEditor,
+    follows,
+    hearts,
+    spotlights,
+    feed,
   };
 }

@@ -35,7 +35,7 @@ const DEPENDANTS: [Topic, (ids: string[]) => SQL][] = [
 /** Reads parties. Those that have not ended are held in memory. */
 export class Parties {
   readonly mirror = new Mirror<Listing>();
-  private readonly inOrder = this.mirror.derive((all) =>
+  readonly inOrder = this.mirror.derive((all) =>
     all.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1)),
   );
   private readonly byCity = this.mirror.derive(() =>

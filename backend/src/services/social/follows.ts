@@ -1,0 +1,43 @@
+import type { Follow, FollowChoice } from '@nightlife/core';
+import { and, eq } from 'drizzle-orm';
+
+import { follows } from '../../models/tables';
+import type { Accounts } from '../accounts/accounts';
+import type { Crews } from '../catalog/crews';
+import type { Context } from '../context';
+import { invalid } from '../refusal';
+
+export class Follows {
+  constructor(
+    private readonly context: Context,
+    private readonly accounts: Accounts,
+    private readonly crews: Crews,
+  ) {}
+
+  of(followerId: string): Promise<Follow[]> {
+    return this.context.db
+      .select({ targetType: follows.targetType, targetId: follows.targetId })
+      .from(follows)
+      .where(eq(follows.followerId, followerId));
+  }
+
+  async set(followerId: string, { targetType, targetId, following }: FollowChoice): Promise<void> {
+    if (following) {
+      if (targetId === followerId) throw invalid({ targetId: 'You cannot follow yourself.' });
+      if (targetType === 'crew') this.crews.require(targetId);
+      else await this.accounts.require(targetId);
+    }
+
+    const isThisFollow = and(
+      eq(follows.followerId, followerId),
+      eq(follows.targetType, targetType),
+      eq(follows.targetId, targetId),
+    );
+    await this.context.bus.write(async (tx, announce) => {
+      await (following
+        ? tx.insert(follows).values({ followerId, targetType, targetId }).onConflictDoNothing()
+        : tx.delete(follows).where(isThisFollow));
+      announce('user', followerId);
+    });
+  }
+}
