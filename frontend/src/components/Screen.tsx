@@ -34,7 +34,8 @@ export function Screen({
       <LinearGradient
         colors={[tint(accent, 0.22), tint(accent, 0)]}
         start={{ x: 1, y: 0 }}
-        end={{ x: 0.4, y: 0.45 }}
+        end={{ x: 0.2, y: 1 }}
+        locations={[0, 0.45]}
         style={StyleSheet.absoluteFill}
       />
       {header}
