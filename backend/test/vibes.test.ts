@@ -99,15 +99,13 @@ describe('interests', () => {
   test('an interest without a notice row reads and confirms like any other', async () => {
     const [person, party] = [await world.person({ reminderLeadMin: 60 }), await world.party()];
     const now = world.clock.now();
-    await world.db
-      .insert(interests)
-      .values({
-        userId: person.id,
-        partyId: party.id,
-        interested: true,
-        chosenAt: now,
-        markedAt: now,
-      });
+    await world.db.insert(interests).values({
+      userId: person.id,
+      partyId: party.id,
+      interested: true,
+      chosenAt: now,
+      markedAt: now,
+    });
     const [vibe] = await vibesOf(person);
     expect(vibe.remindAt).toBe(toIso(before(party, HOUR)));
     await confirm(person, { shownReminders: [slot(vibe)] });
