@@ -7,6 +7,8 @@ import {
   nightOf,
   type Party,
   partyNight,
+  shortDate,
+  wallClock,
 } from '@nightlife/core';
 
 import { READER_ZONE } from '@/hooks/useNow';
@@ -16,8 +18,12 @@ const NAMES_SHOWN = 2;
 
 export const doorsWords = (party: Party): string => `Doors ${doorsTime(party, READER_ZONE)}`;
 
-export const nightWords = (party: Party, now: Instant): string =>
-  nightName(partyNight(party, party.timezone), nightOf(now, party.timezone));
+export function nightWords(party: Party, now: Instant): string {
+  const [night, tonight] = [partyNight(party, party.timezone), nightOf(now, party.timezone)];
+  // After midnight, "Tomorrow" would name a party that is later the same day.
+  const isLaterToday = night !== tonight && night === wallClock(now, party.timezone).date;
+  return isLaterToday ? shortDate(night) : nightName(night, tonight);
+}
 
 /** "Tomorrow · Doors 10 PM", counting down as doors come near. */
 export function whenWords(party: Party, now: Instant): string {

@@ -65,7 +65,7 @@ function Composer(): ReactElement {
 
   return (
     <Page>
-      <SectionTitle>From the floor</SectionTitle>
+      <SectionTitle>Post from the floor</SectionTitle>
       <Row wrap>
         {SOURCES.map(([source, label]) => (
           <Chip key={source} label={label} onPress={() => pick(source)} />

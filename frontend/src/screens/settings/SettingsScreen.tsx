@@ -19,9 +19,12 @@ const LEAD_MINUTES = [15, 30, 60, 120, 240];
 
 const SWITCHES = [
   ['notificationsOn', 'Notifications'],
-  ['reminderMailOn', 'Email reminders that no device has'],
-  ['changeMailOn', 'Email changes and cancellations'],
+  ['reminderMailOn', 'Backup reminders by email'],
+  ['changeMailOn', 'Party changes by email'],
 ] as const;
+
+// The web's switch takes a second colour for when it is on.
+const THUMB = { thumbColor: colors.text, activeThumbColor: colors.text };
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -64,7 +67,7 @@ export function SettingsScreen(): ReactElement {
                 value={settings[name]}
                 onValueChange={(on) => save({ [name]: on })}
                 trackColor={{ true: accent, false: colors.floating }}
-                thumbColor={colors.text}
+                {...THUMB}
               />
             </Row>
           ))}
