@@ -41,8 +41,11 @@ const pendingWithout = (partyId: string): Reminder[] =>
 const permissionNow = (): Permission =>
   isSupported ? PERMISSIONS[Notification.permission] : 'denied';
 
+const installWorker = (): Promise<unknown> =>
+  navigator.serviceWorker.register('/service-worker.js');
+
 async function show(tag: string, partyId: string, { title, body }: NoticeWords): Promise<void> {
-  await navigator.serviceWorker.register('/service-worker.js');
+  await installWorker();
   const worker = await navigator.serviceWorker.ready;
   // One that replaced its namesake would do so silently.
   for (const earlier of await worker.getNotifications({ tag })) earlier.close();
@@ -71,7 +74,11 @@ function watchClock(): void {
   });
 }
 
-if (isSupported) setInterval(watchClock, SECOND);
+if (isSupported) {
+  // Now, since the network may be gone when a reminder falls due. `show` tries again.
+  installWorker().catch(() => undefined);
+  setInterval(watchClock, SECOND);
+}
 
 export const push: PushService = {
   place: 'browser',
