@@ -1,0 +1,24 @@
+import { test as base, expect } from '@playwright/test';
+
+import { startProduct } from './server';
+
+/** A clock time on one Friday in New York and DC, so that the hour of the run cannot matter. */
+export const friday = (time) => Date.parse(`2027-01-08T${time}:00-05:00`);
+
+/** Each test has a new server and a new browser profile, both at 20:00, and no page may throw. */
+export const test = base.extend<{ product: Awaited<ReturnType<typeof startProduct>> }>({
+  // eslint-disable-next-line no-empty-pattern
+  product: async ({}, provide) => {
+    const product = await startProduct(friday('20:00'));
+    await provide(product);
+    await product.close();
+  },
+  baseURL: ({ product }, provide) => provide(product.url),
+  page: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await page.clock.install({ time: friday('20:00') });
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
