@@ -138,12 +138,6 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_reporterId_targetType_targetId_unique" UNIQUE("reporter_id","target_type","target_id")
 );
 --> statement-breakpoint
-CREATE TABLE "seen_posts" (
-	"user_id" uuid NOT NULL,
-	"post_id" uuid NOT NULL,
-	CONSTRAINT "seen_posts_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
-);
---> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -282,8 +276,6 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_room_id_rooms_id_fk" FOREIGN KEY ("roo
 ALTER TABLE "posts" ADD CONSTRAINT "posts_party_id_parties_id_fk" FOREIGN KEY ("party_id") REFERENCES "public"."parties"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "seen_posts" ADD CONSTRAINT "seen_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "seen_posts" ADD CONSTRAINT "seen_posts_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crew_members" ADD CONSTRAINT "crew_members_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,7 +307,6 @@ CREATE INDEX "posts_created_at_index" ON "posts" USING btree ("created_at");--> 
 CREATE INDEX "posts_author_id_created_at_index" ON "posts" USING btree ("author_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_crew_id_created_at_index" ON "posts" USING btree ("crew_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_room_id_created_at_index" ON "posts" USING btree ("room_id","created_at");--> statement-breakpoint
-CREATE INDEX "seen_posts_post_id_index" ON "seen_posts" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "follows_target_id_index" ON "follows" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

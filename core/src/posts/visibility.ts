@@ -4,7 +4,6 @@ export const LANES = ['discover', 'live', 'following'] as const;
 export type Lane = (typeof LANES)[number];
 
 export const POST_KINDS = ['photo', 'video', 'text'] as const;
-export type PostKind = (typeof POST_KINDS)[number];
 
 export const LIVE_WINDOW = 4 * HOUR;
 export const DISCOVER_WINDOW = 7 * DAY;

@@ -1,6 +1,6 @@
+import { type Weekday, WEEKDAYS } from '../time/calendar';
 import { MINUTES_A_DAY, type OpeningSpan, type WeeklyHours } from './hours';
 import { type HoursRule, type MinuteSpan, readHoursRules } from './hoursRules';
-import { type Weekday, WEEKDAYS } from '../time/calendar';
 
 /** Where the hours cannot be read, `daysOff` still holds the days said to be closed. */
 export type HoursReading = { hours: WeeklyHours } | { reason: string; daysOff: Weekday[] };

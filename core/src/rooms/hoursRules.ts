@@ -1,5 +1,5 @@
-import { MINUTES_A_DAY } from './hours';
 import { type Weekday, WEEKDAYS } from '../time/calendar';
+import { MINUTES_A_DAY } from './hours';
 
 /** Minutes from the midnight that begins the rule's day, so 02:00 the next morning is 1,560. */
 export interface MinuteSpan {

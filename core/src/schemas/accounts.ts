@@ -4,7 +4,6 @@ import { LIMITS } from '../limits';
 import { calendarDateSchema, cityIdSchema, lineSchema } from './common';
 
 export const ROLES = ['user', 'crew', 'admin'] as const;
-export type Role = (typeof ROLES)[number];
 
 export const emailSchema = z
   .string()
@@ -75,12 +74,3 @@ export const personSchema = z.object({
   displayName: z.string(),
   photoUrl: z.string().nullable(),
 });
-export type Person = z.infer<typeof personSchema>;
-
-export const profileSchema = personSchema.extend({
-  homeCity: z.string(),
-  nameplate: wornNameplateSchema,
-  followerCount: z.int(),
-  followingCount: z.int(),
-});
-export type Profile = z.infer<typeof profileSchema>;

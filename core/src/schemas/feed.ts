@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../limits';
 import { LANES } from '../posts/visibility';
 import { cityQuerySchema, idSchema, pageQuerySchema, pageSchema } from './common';
 import { crewSchema } from './crews';
@@ -31,11 +30,7 @@ export const feedPageSchema = pageSchema(feedItemSchema).extend({
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
-export const seenPostsSchema = z.object({ postIds: z.array(idSchema).max(LIMITS.page.max) });
-export type SeenPosts = z.infer<typeof seenPostsSchema>;
-
 export const spotlightItemSchema = z.discriminatedUnion('type', [partyItemSchema, roomItemSchema]);
-export type SpotlightItem = z.infer<typeof spotlightItemSchema>;
 
 export const spotlightSchema = pageSchema(spotlightItemSchema).extend({
   /** The night shown: tonight, else the next one with something on, else null. */

@@ -8,5 +8,4 @@ export * from './posts';
 export * from './rooms';
 export * from './server';
 export * from './social';
-export * from './socket';
 export * from './vibes';

@@ -47,21 +47,3 @@ export const newPostSchema = z.object({
   roomId: idSchema.optional(),
 });
 export type NewPost = z.infer<typeof newPostSchema>;
-
-export const commentSchema = z.object({
-  id: z.string(),
-  postId: z.string(),
-  authorId: z.string(),
-  author: personSchema.extend({ homeCity: z.string() }),
-  body: z.string(),
-  /** The author's home city is the post's city. */
-  isLocal: z.boolean(),
-  /** Null whenever the post's own time is. */
-  createdAt: z.string().nullable(),
-  heartCount: z.int(),
-  hearted: z.boolean(),
-});
-export type Comment = z.infer<typeof commentSchema>;
-
-export const newCommentSchema = z.object({ body: textSchema(1, LIMITS.comment) });
-export type NewComment = z.infer<typeof newCommentSchema>;

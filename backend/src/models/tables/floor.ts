@@ -8,7 +8,6 @@ import {
   integer,
   pgEnum,
   pgTable,
-  primaryKey,
   real,
   smallint,
   text,
@@ -91,20 +90,6 @@ export const hearts = pgTable(
     index().on(heart.userId),
     check('hearts_one_target', sql`num_nonnulls(${heart.postId}, ${heart.commentId}) = 1`),
   ],
-);
-
-/** Posts that a person has had on screen, which sink in their Discover lane. */
-export const seenPosts = pgTable(
-  'seen_posts',
-  {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    postId: uuid()
-      .notNull()
-      .references(() => posts.id, CASCADE),
-  },
-  (seen) => [primaryKey({ columns: [seen.userId, seen.postId] }), index().on(seen.postId)],
 );
 
 export const checkIns = pgTable(

@@ -143,5 +143,3 @@ export const userNameplates = pgTable(
   },
   (earned) => [primaryKey({ columns: [earned.userId, earned.nameplateId] })],
 );
-
-export type UserRow = typeof users.$inferSelect;
