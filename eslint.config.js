@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const SOURCE = ['{core,backend,frontend}/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'];

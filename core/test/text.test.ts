@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { visibleLength } from '../src';
-import { SEEDED } from './newYork';
 import { captionSchema } from '../src/schemas';
+import { SEEDED } from './newYork';
 
 test('500 flags fit a caption and 501 do not', () => {
   expect(captionSchema.safeParse('🇹🇹'.repeat(500)).success).toBe(true);
