@@ -4,7 +4,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { ADMIN_EMAIL, createCast } from '../../backend/test/support/cast';
+import { createCast } from '../../backend/test/support/cast';
+import { productionEnv } from '../../backend/test/support/env';
 import { createDatabase, POSTGRES_URL } from '../../backend/test/support/postgres';
 import { startSmtp } from '../../backend/test/support/smtp';
 import { printedUrl } from '../../scripts/printedUrl';
@@ -26,15 +27,7 @@ export async function startProduct(start) {
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     env: {
       TEST_NOW: String(now),
-      PORT: '0',
-      DATA_DIR: dataDirectory,
-      DATABASE_URL: postgres?.url ?? 'postgres://unused',
-      PUBLIC_URL: 'https://nightlife.example',
-      SMTP_URL: smtp.url,
-      MAIL_FROM: 'Nightlife <hello@nightlife.example>',
-      ADMIN_EMAILS: ADMIN_EMAIL,
-      // The limits count by the minute, and no minute passes.
-      RATE_LIMIT_SCALE: '1000',
+      ...productionEnv({ dataDirectory, postgres, smtp }),
     },
   });
   const exited = once(child, 'exit');

@@ -6,7 +6,8 @@ import { afterAll, beforeAll } from 'vitest';
 
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
-import { ADMIN_EMAIL, createCast } from './cast';
+import { createCast } from './cast';
+import { productionEnv } from './env';
 import { createDatabase, POSTGRES_URL } from './postgres';
 import { startSmtp } from './smtp';
 
@@ -30,14 +31,7 @@ export async function startWorld({ env = {}, start = FRIDAY_EVENING } = {}) {
   const clock = testClock(start);
   const settings = {
     ...readSettings('serve', {
-      PORT: '0',
-      DATA_DIR: dataDirectory,
-      DATABASE_URL: postgres?.url ?? 'postgres://unused',
-      PUBLIC_URL: 'https://nightlife.example',
-      SMTP_URL: smtp.url,
-      MAIL_FROM: 'Nightlife <hello@nightlife.example>',
-      ADMIN_EMAILS: ADMIN_EMAIL,
-      RATE_LIMIT_SCALE: '1000',
+      ...productionEnv({ dataDirectory, postgres, smtp }),
       LOG_LEVEL: 'error',
       ...env,
     }),
