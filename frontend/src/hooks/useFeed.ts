@@ -3,7 +3,7 @@ import { type InfiniteData, useMutation, type UseMutationResult } from '@tanstac
 
 import { post } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
-import { showToast } from '@/store/toast';
+import { showFailure } from '@/store/toast';
 
 import { useCityId } from './useCities';
 import { type PagedList, usePagedList } from './usePagedList';
@@ -36,7 +36,7 @@ export const useHeart = (postId: string): UseMutationResult<unknown, Error, bool
     onMutate: (hearted) => showHeart(postId, hearted),
     onError(error, hearted) {
       showHeart(postId, !hearted);
-      showToast(error.message);
+      showFailure(error);
     },
   });
 
@@ -50,5 +50,5 @@ export const refreshHome = (): Promise<unknown> =>
 export const useFollow = (): UseMutationResult<unknown, Error, Follow> =>
   useMutation({
     mutationFn: (follow) => post('/follows', { ...follow, following: true }).then(refreshHome),
-    onError: (error) => showToast(error.message),
+    onError: showFailure,
   });

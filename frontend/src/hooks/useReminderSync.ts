@@ -40,10 +40,11 @@ export function useReminderSync(): void {
         notices: (me.notificationsOn && notices?.items) || [],
         now,
       });
-      // What the server does not hear of, it mails; the next round tells it again.
-      await post('/notices/confirm', confirmation).catch(() => undefined);
+      await post('/notices/confirm', confirmation);
     };
-    void reconcile();
-    return push.onShown(() => void reconcile());
+    // The server mails whatever a failed round leaves unconfirmed, and the next round tries again.
+    const attempt = (): void => void reconcile().catch(() => undefined);
+    attempt();
+    return push.onShown(attempt);
   }, [me, vibes, notices, permission, isKnown, checkedAt]);
 }

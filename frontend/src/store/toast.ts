@@ -10,4 +10,6 @@ export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
 export const showToast = (message: string, action?: Toast['action']): void =>
   useToast.setState({ toast: { message, action } });
 
+export const showFailure = (error: Error): void => showToast(error.message);
+
 export const hideToast = (): void => useToast.setState({ toast: null });

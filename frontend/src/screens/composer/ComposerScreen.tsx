@@ -68,7 +68,11 @@ function Composer(): ReactElement {
       <SectionTitle>Post from the floor</SectionTitle>
       <Row wrap>
         {SOURCES.map(([source, label]) => (
-          <Chip key={source} label={label} onPress={() => pick(source)} />
+          <Chip
+            key={source}
+            label={label}
+            onPress={() => pick(source).catch((error: Error) => setMediaFault(error.message))}
+          />
         ))}
       </Row>
       <Fault message={mediaFault} />

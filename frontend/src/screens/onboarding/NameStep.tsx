@@ -12,7 +12,7 @@ import { Row } from '@/components/Row';
 import { Fault } from '@/components/Text';
 import { pickMedia } from '@/device/picker';
 import { useChangeMe, useSetPhoto } from '@/hooks/useAccount';
-import { showToast } from '@/store/toast';
+import { showFailure, showToast } from '@/store/toast';
 import { space } from '@/theme';
 
 import { Step } from './Step';
@@ -45,7 +45,7 @@ export function NameStep({ me }: { me: Me }): ReactElement {
           icon="image-outline"
           label={me.photoUrl ? 'Change photo' : 'Add a photo'}
           busy={setPhoto.isPending}
-          onPress={choosePhoto}
+          onPress={() => choosePhoto().catch(showFailure)}
         />
       </Row>
       <Fault message={setPhoto.error?.message} />

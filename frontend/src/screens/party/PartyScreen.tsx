@@ -14,7 +14,7 @@ import { API_URL } from '@/device/apiUrl';
 import { shareLink } from '@/device/share';
 import { useParty } from '@/hooks/useParties';
 import { useHealth } from '@/hooks/useServer';
-import { showToast } from '@/store/toast';
+import { showFailure, showToast } from '@/store/toast';
 import { colors, space } from '@/theme';
 
 import { PartyActions } from './PartyActions';
@@ -70,7 +70,12 @@ export function PartyScreen({ route }: StaticScreenProps<{ id: string }>): React
       <Row style={[styles.bar, { top: insets.top + space.lg }]}>
         <IconButton round icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
         {party && (
-          <IconButton round icon="paper-plane-outline" label="Send" onPress={() => send(party)} />
+          <IconButton
+            round
+            icon="paper-plane-outline"
+            label="Send"
+            onPress={() => send(party).catch(showFailure)}
+          />
         )}
       </Row>
     </View>

@@ -12,7 +12,7 @@ import { Page, Screen } from '@/components/Screen';
 import { SectionTitle, Text } from '@/components/Text';
 import { useChangeMe, useMe, useSignOut } from '@/hooks/useAccount';
 import { useAccent } from '@/hooks/useCities';
-import { showToast } from '@/store/toast';
+import { showFailure } from '@/store/toast';
 import { colors, space, TOUCH_TARGET } from '@/theme';
 
 const LEAD_MINUTES = [15, 30, 60, 120, 240];
@@ -32,8 +32,7 @@ export function SettingsScreen(): ReactElement {
   const change = useChangeMe();
   const signOut = useSignOut();
   const settings = { ...useMe().data, ...(change.isPending && change.variables) };
-  const save = (changes: MeChanges): void =>
-    change.mutate(changes, { onError: (error) => showToast(error.message) });
+  const save = (changes: MeChanges): void => change.mutate(changes, { onError: showFailure });
 
   return (
     <Screen>
