@@ -1,7 +1,12 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
 import fastifyStatic from '@fastify/static';
 
 import { notFound } from '../../services/refusal';
 import type { Routes } from '../types';
+
+const PAGE = 'index.html';
 
 /** Expo puts a content hash in the name of everything in these folders. */
 const HASHED_FILE = /^\/(_expo|assets)\//;
@@ -27,9 +32,8 @@ export const webApp: Routes = async (app, { settings }) => {
 
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    // Reaching here again means that the web app has not been built.
-    if (wantsPage && !reply.hasHeader('vary'))
-      return reply.header('vary', 'accept').sendFile('index.html');
+    // Sending a file that is missing would come back to this handler.
+    if (wantsPage && existsSync(join(settings.webDirectory, PAGE))) return reply.sendFile(PAGE);
     throw notFound('There is nothing at this address.');
   });
 };
